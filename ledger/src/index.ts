@@ -1,0 +1,20 @@
+export type { default as Fraction } from 'fraction.js';
+
+export * from './amountDraft';
+export * from './amountEditing';
+export * from './amounts';
+export * from './calculator/display';
+export * from './calculator/expression';
+export * from './calculator/keys';
+export * from './calculator/offer';
+export * from './calls';
+export * from './codes';
+export * from './model';
+export * from './movements';
+export * from './names';
+export * from './payments';
+export * from './presets';
+export * from './ranking';
+export * from './refusals';
+export * from './refusalText';
+export * from './rooms';

@@ -1,0 +1,58 @@
+/** Every reason to refuse, with the callable error code that carries it. */
+export const REFUSAL_CODES = {
+  signedOut: 'unauthenticated',
+  badRequest: 'invalid-argument',
+  nameEmpty: 'invalid-argument',
+  nameTooLong: 'invalid-argument',
+  nameCharacters: 'invalid-argument',
+  nameReserved: 'invalid-argument',
+  codeLength: 'invalid-argument',
+  codeCharacters: 'invalid-argument',
+  amountEmpty: 'invalid-argument',
+  amountNotWhole: 'invalid-argument',
+  amountNegative: 'invalid-argument',
+  amountCharacters: 'invalid-argument',
+  amountTooSmall: 'invalid-argument',
+  amountTooLarge: 'invalid-argument',
+  payingSelf: 'invalid-argument',
+  playerRepeated: 'invalid-argument',
+  playerUnknown: 'invalid-argument',
+  nobodyChosen: 'invalid-argument',
+  codeUnknown: 'not-found',
+  roomUnknown: 'not-found',
+  notPlayer: 'permission-denied',
+  notHost: 'permission-denied',
+  nameTaken: 'already-exists',
+  requestReused: 'already-exists',
+  alreadyStarted: 'failed-precondition',
+  alreadyEnded: 'failed-precondition',
+  notStarted: 'failed-precondition',
+  roomFull: 'failed-precondition',
+  tooFewPlayers: 'failed-precondition',
+  removingHost: 'failed-precondition',
+  insufficientBalance: 'failed-precondition',
+  playersShort: 'failed-precondition',
+  playersOverCap: 'failed-precondition',
+  tooManyGuesses: 'resource-exhausted',
+  tooManyRooms: 'resource-exhausted',
+  historyFull: 'resource-exhausted',
+} as const;
+
+export type RefusalReason = keyof typeof REFUSAL_CODES;
+
+/** Travels as the `details` of a callable error. */
+export interface Refusal {
+  reason: RefusalReason;
+  /** Who is short, or who would pass the cap. */
+  names?: string[];
+  /** How much the sender lacks. */
+  shortfall?: number;
+}
+
+export type Parsed<Value> =
+  | { value: Value; refusal?: undefined }
+  | { value?: undefined; refusal: Refusal };
+
+export function refused(reason: RefusalReason): { refusal: Refusal } {
+  return { refusal: { reason } };
+}
