@@ -1,7 +1,7 @@
-import type { BankKind } from './model';
+import type { BankKind, Payment } from './model';
 import type { GameMode } from './presets';
 
-type Done = Record<string, never>;
+export type Done = Record<string, never>;
 
 interface Calls {
   createRoom: {
@@ -39,6 +39,24 @@ interface Calls {
 export type CallName = keyof Calls;
 export type CallPayload<Name extends CallName> = Calls[Name]['payload'];
 export type CallResult<Name extends CallName> = Calls[Name]['result'];
+
+type PaymentCallName = 'transfer' | 'bankOperation';
+
+export function paymentCall(
+  roomId: string,
+  { kind, playerIds, amountEach }: Payment,
+  requestId?: string
+): { name: PaymentCallName; payload: CallPayload<PaymentCallName> } {
+  return kind === 'transfer'
+    ? {
+        name: kind,
+        payload: { roomId, requestId, toPlayerIds: playerIds, amountEach },
+      }
+    : {
+        name: 'bankOperation',
+        payload: { roomId, requestId, kind, playerIds, amount: amountEach },
+      };
+}
 
 /**
  * An entry's id follows from its request, so one read tells either side whether

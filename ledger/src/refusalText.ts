@@ -3,7 +3,7 @@ import type { Refusal, RefusalReason } from './refusals';
 /** The server's messages, which are also the app's English strings. */
 export const REFUSAL_TEXT: Record<RefusalReason, string> = {
   signedOut: 'This device is not signed in',
-  badRequest: 'The request is not valid',
+  badRequest: 'The request is not valid: {{names}}',
   nameEmpty: 'Enter a nickname',
   nameTooLong: 'A nickname has at most 16 characters',
   nameCharacters: 'A nickname cannot hold control characters',
@@ -37,6 +37,7 @@ export const REFUSAL_TEXT: Record<RefusalReason, string> = {
   playersOverCap: 'Would pass 99,999,999: {{names}}',
   tooManyGuesses: 'Too many unknown codes. Try again in 10 minutes',
   tooManyRooms: 'Too many new games. Try again in an hour',
+  roomBusy: 'The room is busy, and nothing was changed. Try again',
   historyFull: 'This game has reached 20,000 entries. End it and start another',
 };
 

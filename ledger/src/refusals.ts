@@ -36,6 +36,7 @@ export const REFUSAL_CODES = {
   tooManyGuesses: 'resource-exhausted',
   tooManyRooms: 'resource-exhausted',
   historyFull: 'resource-exhausted',
+  roomBusy: 'aborted',
 } as const;
 
 export type RefusalReason = keyof typeof REFUSAL_CODES;
@@ -43,7 +44,7 @@ export type RefusalReason = keyof typeof REFUSAL_CODES;
 /** Travels as the `details` of a callable error. */
 export interface Refusal {
   reason: RefusalReason;
-  /** Who is short, or who would pass the cap. */
+  /** Who is short, who would pass the cap, or which fields are not valid. */
   names?: string[];
   /** How much the sender lacks. */
   shortfall?: number;

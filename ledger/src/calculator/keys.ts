@@ -54,6 +54,9 @@ function growTo(calculation: Calculation, next: Expression): Calculation {
 }
 
 function pressDigit(calculation: Calculation, key: DigitKey): Calculation {
+  // After an ignored operator, these digits would run on into the operand before it.
+  if (calculation.limit === 'operands' && !calculation.finished)
+    return calculation;
   const { steps, current } = calculation.finished
     ? EMPTY_CALCULATION
     : calculation;

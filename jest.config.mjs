@@ -1,0 +1,42 @@
+import { fileURLToPath } from 'node:url';
+
+const configFile = fileURLToPath(
+  new URL('app/babel.config.js', import.meta.url)
+);
+
+const shared = {
+  transform: { '\\.[jt]sx?$': ['babel-jest', { configFile }] },
+  modulePathIgnorePatterns: ['<rootDir>/(dist|\\.build)/'],
+};
+
+const phone = (platform) => ({
+  ...shared,
+  displayName: platform,
+  preset: '@react-native/jest-preset',
+  haste: { defaultPlatform: platform, platforms: [platform, 'native'] },
+  testMatch: ['<rootDir>/app/test/**/*.test.ts?(x)'],
+  setupFilesAfterEnv: ['<rootDir>/app/test/nativeModules.tsx'],
+  // These packages ship source that Node cannot run as it is.
+  transformIgnorePatterns: [
+    'node_modules/(?!(.*react-native|@react-navigation|@shopify|standard-navigation|qr/))',
+  ],
+});
+
+export default {
+  testTimeout: 180_000,
+  projects: [
+    {
+      ...shared,
+      displayName: 'ledger',
+      preset: '@react-native/jest-preset',
+      testMatch: ['<rootDir>/ledger/test/*.test.ts'],
+    },
+    phone('ios'),
+    phone('android'),
+    {
+      ...shared,
+      displayName: 'server',
+      testMatch: ['<rootDir>/functions/test/*.test.ts'],
+    },
+  ],
+};
