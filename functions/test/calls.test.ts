@@ -1,0 +1,189 @@
+import {
+  balances,
+  bank,
+  expectSoundBooks,
+  expectUnchanged,
+  gameOf,
+  lobbyOf,
+  send,
+  stored,
+  backend,
+} from './support';
+import { signUpCaller } from '../../scripts/lib/caller';
+
+describe('a room', () => {
+  test('is stored with the fields of format 1', async () => {
+    const table = await lobbyOf(1, { mode: 'highValue', startingMoney: 0 });
+    const { room, players } = await stored(table);
+    const time = expect.objectContaining({ _seconds: expect.any(Number) });
+    const { id } = table.host;
+    expect(room).toEqual({
+      id: table.roomId,
+      formatVersion: 1,
+      code: expect.stringMatching(/^[A-HJKMNP-Z2-9]{6}$/),
+      hostId: id,
+      mode: 'highValue',
+      startingMoney: 0,
+      status: 'lobby',
+      playerIds: [id],
+      lastSeq: 0,
+      expired: false,
+      createdAt: time,
+      startedAt: null,
+      endedAt: null,
+      expiresAt: time,
+    });
+    expect(players).toEqual([
+      {
+        id,
+        roomId: room.id,
+        deviceUserId: id,
+        name: 'Aki',
+        balance: 0,
+        isHost: true,
+        joinedAt: time,
+        removed: false,
+      },
+    ]);
+  });
+
+  test('is found by a code as people type it, and the name is trimmed', async () => {
+    const table = await lobbyOf(1);
+    const wide = (text) =>
+      text.replace(/./g, (letter) =>
+        String.fromCharCode(letter.charCodeAt(0) + 0xfee0)
+      );
+    const code = ` ${table.code.slice(0, 3).toLowerCase()} - ${wide(table.code.slice(3))}`;
+    const guest = await signUpCaller(backend);
+    expect(await guest.call('joinRoom', { code, name: '  Ben ' })).toEqual({
+      roomId: table.roomId,
+      playerId: guest.id,
+    });
+    expect((await stored(table)).players[1]).toMatchObject({
+      name: 'Ben',
+      isHost: false,
+    });
+  });
+
+  test('gives a removed player’s name and seat back, and lets them join again', async () => {
+    const table = await lobbyOf(8);
+    const { roomId, code, host, players } = table;
+    await host.call('removePlayer', { roomId, playerId: players[1].id });
+    await host.call('removePlayer', { roomId, playerId: players[2].id });
+    await (await signUpCaller(backend)).call('joinRoom', { code, name: 'Ben' });
+    await players[1].call('joinRoom', { code, name: 'Benny' });
+    expect((await stored(table)).players.slice(-2)).toMatchObject([
+      { name: 'Ben' },
+      { name: 'Benny', removed: false },
+    ]);
+  });
+
+  test('starts everyone on the starting money, and a second start resets nothing', async () => {
+    const table = await gameOf(2, { startingMoney: 1_500 });
+    expect(await balances(table)).toEqual([1_500, 1_500]);
+    await send(table, table.host, [], 100);
+    await expectUnchanged(table, () =>
+      table.host.call('startGame', { roomId: table.roomId })
+    );
+  });
+
+  test('ends once, and a second end changes nothing', async () => {
+    const table = await gameOf(2);
+    const end = () => table.host.call('endGame', { roomId: table.roomId });
+    await end();
+    expect((await stored(table)).room).toMatchObject({
+      status: 'ended',
+      expired: false,
+      expiresAt: null,
+    });
+    await expectUnchanged(table, end);
+  });
+});
+
+describe('money', () => {
+  test('moves between players and the bank, each move with its entry', async () => {
+    const table = await gameOf(3);
+    const [aki, ben, cy] = table.players;
+    expect(await send(table, aki, [ben, cy], 200)).toEqual({ seq: 1 });
+    expect(await send(table, ben, [], 50)).toEqual({ seq: 2 });
+    expect(await bank(table, 'bankPay', [aki, cy], 2_000)).toEqual({ seq: 3 });
+    expect(await bank(table, 'bankCollect', [ben, cy], 5)).toEqual({ seq: 4 });
+
+    expect(await balances(table)).toEqual([16_600, 15_145, 17_195]);
+    expect((await expectSoundBooks(table)).entries).toMatchObject([
+      {
+        kind: 'transfer',
+        fromPlayerId: aki.id,
+        toPlayerIds: [ben.id, cy.id],
+        amountEach: 200,
+        total: 400,
+      },
+      {
+        kind: 'transfer',
+        fromPlayerId: ben.id,
+        toPlayerIds: [],
+        total: 50,
+        createdBy: ben.id,
+      },
+      {
+        kind: 'bankPay',
+        fromPlayerId: null,
+        total: 4_000,
+        involvedIds: [aki.id, cy.id],
+      },
+      {
+        kind: 'bankCollect',
+        fromPlayerId: ben.id,
+        total: 5,
+        involvedIds: [ben.id],
+        createdBy: aki.id,
+      },
+      {
+        kind: 'bankCollect',
+        fromPlayerId: cy.id,
+        total: 5,
+        involvedIds: [cy.id],
+        createdBy: aki.id,
+      },
+    ]);
+  });
+
+  test('can reach exactly 0 and exactly the cap', async () => {
+    const table = await gameOf(2, { startingMoney: 300 });
+    const [aki, ben] = table.players;
+    await send(table, aki, [ben], 300);
+    await bank(table, 'bankPay', [ben], 99_999_399);
+    expect(await balances(table)).toEqual([0, 99_999_999]);
+  });
+});
+
+describe('a repeated request', () => {
+  test('gets the first answer, even when the money is gone and the game is over', async () => {
+    const table = await gameOf(3, { startingMoney: 100 });
+    const [aki, ben, cy] = table.players;
+    await send(table, ben, [aki, cy], 50, 'rent');
+    await bank(table, 'bankCollect', [aki, cy], 150, 'tax');
+    await aki.call('endGame', { roomId: table.roomId });
+
+    expect(
+      await expectUnchanged(table, () =>
+        send(table, ben, [cy, aki], 50, 'rent')
+      )
+    ).toEqual({ seq: 1 });
+    expect(
+      await expectUnchanged(table, () =>
+        bank(table, 'bankCollect', [aki, cy], 150, 'tax')
+      )
+    ).toEqual({ seq: 2 });
+  });
+
+  test('is a new payment from another caller, or with no id', async () => {
+    const table = await gameOf(2);
+    const [aki, ben] = table.players;
+    await send(table, aki, [], 1, 'same');
+    await send(table, ben, [], 1, 'same');
+    await send(table, ben, [], 1);
+    await send(table, ben, [], 1, null);
+    expect(await balances(table)).toEqual([14_999, 14_997]);
+  });
+});

@@ -1,0 +1,178 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { dirname, join } from 'node:path';
+import { postCall, readAnswer, signUpCaller } from '../../scripts/lib/caller';
+import { startTable } from '../../scripts/lib/table';
+import {
+  backend,
+  balances,
+  bank,
+  expectRefusal,
+  expectUnchanged,
+  gameOf,
+  lobbyOf,
+  logFile,
+  outcome,
+  stored,
+} from './support';
+
+let table, payloads;
+beforeAll(async () => {
+  table = await gameOf(2);
+  const { roomId, code } = table;
+  const playerId = table.players[1].id;
+  payloads = {
+    createRoom: { name: 'Zed', mode: 'classic', startingMoney: 1 },
+    joinRoom: { code, name: 'Zed' },
+    removePlayer: { roomId, playerId },
+    startGame: { roomId },
+    endGame: { roomId },
+    transfer: { roomId, toPlayerIds: [playerId], amountEach: 1 },
+    bankOperation: {
+      roomId,
+      kind: 'bankPay',
+      playerIds: [playerId],
+      amount: 1,
+    },
+  };
+});
+
+const postRaw = async (name, data) =>
+  readAnswer(await postCall(backend, name, `{"data":${data}}`, table.host));
+
+async function expectAllInvalid(name, badPayloads) {
+  await expectUnchanged(table, async () => {
+    for (const payload of badPayloads) {
+      const error = await postRaw(name, payload).catch((thrown) => thrown);
+      expect([
+        payload.slice(0, 200),
+        error.code,
+        error.details?.reason,
+      ]).toEqual([payload.slice(0, 200), 'invalid-argument', 'badRequest']);
+    }
+  });
+}
+
+const withField = (name, field, value) =>
+  JSON.stringify({ ...payloads[name], [field]: value });
+
+describe.each([
+  'createRoom',
+  'joinRoom',
+  'removePlayer',
+  'startGame',
+  'endGame',
+  'transfer',
+  'bankOperation',
+])('%s', (name) => {
+  test('refuses missing fields and wrong types', () =>
+    expectAllInvalid(
+      name,
+      Object.entries(payloads[name]).flatMap(([field, good]) =>
+        [
+          undefined,
+          null,
+          true,
+          {},
+          [[]],
+          typeof good === 'number' ? '1' : 1,
+        ].map((bad) => withField(name, field, bad))
+      )
+    ));
+
+  test('refuses what is not a payload, however large or deep', () =>
+    expectAllInvalid(name, [
+      'null',
+      '7',
+      '"text"',
+      '[]',
+      '{"@type":"unknown"}',
+      JSON.stringify({ name: 'x'.repeat(500_000) }),
+      `${'['.repeat(20_000)}${']'.repeat(20_000)}`,
+      `${'{"a":'.repeat(600)}1${'}'.repeat(600)}`,
+    ]));
+});
+
+test('an id must be a plain id', () =>
+  expectAllInvalid(
+    'transfer',
+    [
+      '',
+      '.',
+      '..',
+      'a/b',
+      `../${table.roomId}`,
+      `${table.roomId}/players/x`,
+      '__name__',
+      'a b',
+      'x'.repeat(129),
+    ].flatMap((id) => [
+      withField('transfer', 'roomId', id),
+      withField('transfer', 'requestId', id),
+      withField('transfer', 'toPlayerIds', [id]),
+    ])
+  ));
+
+test.each([9, 100_000])('a list of %i players is refused', (length) =>
+  expectAllInvalid('bankOperation', [
+    withField(
+      'bankOperation',
+      'playerIds',
+      Array.from({ length }, (_, index) => `p${index}`)
+    ),
+  ])
+);
+
+test('the refusal names the field at fault', async () => {
+  const call = () =>
+    postRaw('transfer', withField('transfer', 'amountEach', '5'));
+  const error = await expectRefusal(
+    table,
+    call,
+    'invalid-argument',
+    'badRequest'
+  );
+  expect(error.message).toBe('The request is not valid: amountEach');
+});
+
+test('a payload cannot claim a role, a balance or another sender', async () => {
+  const lobby = await lobbyOf(1);
+  const { roomId, code, host } = lobby;
+  const cheat = await signUpCaller(backend);
+  const claims = {
+    isHost: true,
+    hostId: cheat.id,
+    balance: 999,
+    fromPlayerId: host.id,
+    createdBy: host.id,
+    uid: host.id,
+  };
+
+  await cheat.call('joinRoom', { code, name: 'Eve', ...claims });
+  const { room, players } = await stored(lobby);
+  expect(room.hostId).toBe(host.id);
+  expect(players[1]).toMatchObject({ isHost: false, balance: 0 });
+
+  await host.call('startGame', { roomId });
+  await cheat.call('transfer', {
+    roomId,
+    toPlayerIds: [],
+    amountEach: 100,
+    ...claims,
+  });
+  expect(await balances(lobby)).toEqual([15_000, 14_900]);
+});
+
+test('names never reach the logs', async () => {
+  const game = await startTable(backend, ['Quillfeather', 'Marrowgate']);
+  expect(await outcome(bank(game, 'bankCollect', game.players, 20_000))).toBe(
+    'playersShort'
+  );
+
+  const folder = dirname(logFile);
+  const logs = readdirSync(folder)
+    .filter((file) => file.endsWith('.log'))
+    .map((file) => readFileSync(join(folder, file), 'utf8'))
+    .join('\n');
+  expect(logs.includes('bankOperation')).toBe(true);
+  expect(logs.match(/.*(Quillfeather|Marrowgate).*/)).toBeNull();
+});

@@ -1,0 +1,37 @@
+import type { StoredGame } from './database';
+
+/**
+ * Replays a started game's history and lists what does not add up. It uses
+ * nothing from ledger/, so that a fault there cannot hide itself.
+ */
+export function auditGame({ room, players, entries }: StoredGame): string[] {
+  const faults: string[] = [];
+  const balances = new Map(players.map(({ id }) => [id, room.startingMoney]));
+
+  entries.forEach(
+    ({ seq, fromPlayerId, toPlayerIds, amountEach, total }, index) => {
+      const move = (id: string, change: number): void => {
+        const balance = (balances.get(id) ?? NaN) + change;
+        balances.set(id, balance);
+        if (balance < 0) faults.push(`entry ${seq} overdrew a player`);
+        else if (!(balance <= 99_999_999))
+          faults.push(`entry ${seq} left a balance of ${balance}`);
+      };
+      if (seq !== index + 1) faults.push(`entry ${index + 1} has seq ${seq}`);
+      if (total !== amountEach * (toPlayerIds.length || 1))
+        faults.push(`entry ${seq} has a wrong total`);
+      if (fromPlayerId !== null) move(fromPlayerId, -total);
+      toPlayerIds.forEach((id) => move(id, amountEach));
+    }
+  );
+
+  if (room.lastSeq !== entries.length)
+    faults.push(`lastSeq is ${room.lastSeq}, with ${entries.length} entries`);
+  for (const { id, name, balance } of players) {
+    if (balance !== balances.get(id))
+      faults.push(
+        `${name} has ${balance}, and the history gives ${balances.get(id)}`
+      );
+  }
+  return faults;
+}
