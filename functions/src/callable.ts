@@ -44,6 +44,8 @@ export function defineCall<Name extends CallName>(
   return Object.assign((...[request, response]: Parameters<HttpsFunction>) => {
     if (request.body?.data && !isSafeToDecode(request))
       request.body = { data: null };
+    // Spares a browser the extra round trip of a preflight before every payment.
+    response.set('Access-Control-Max-Age', '7200');
     return callable(request, response);
   }, callable);
 }

@@ -79,6 +79,10 @@ describe('display', () => {
     ['99999999*99999999*99999999', '9.9999…e23'],
   ])('%s shows as %s', (keys, text) => expect(shown(press(keys))).toBe(text));
 
+  test('a long expression loses whole operands from its start', () => {
+    expect(formatExpression(press('123456+7*8'), 12)).toBe('… + 7 × 8');
+  });
+
   test('an expression has grouped digits and proper signs', () => {
     expect(formatExpression(press('1500*3-20000/'))).toBe(
       '1,500 × 3 − 20,000 ÷'

@@ -38,12 +38,19 @@ function formatOperand(operand: Operand): string {
     : formatValue(operand);
 }
 
-export function formatExpression({ steps, current }: Expression): string {
+/** Past `longest` characters the start gives way, a whole operand at a time. */
+export function formatExpression(
+  { steps, current }: Expression,
+  longest = Infinity
+): string {
   const parts = steps.flatMap(({ operand, operator }) => [
     formatOperand(operand),
     OPERATOR_SIGNS[operator],
   ]);
-  return (current === null ? parts : [...parts, formatOperand(current)]).join(
-    ' '
-  );
+  const text = (
+    current === null ? parts : [...parts, formatOperand(current)]
+  ).join(' ');
+  return text.length > longest
+    ? `…${text.slice(1 - longest).replace(/^\S*(?= )/, '')}`
+    : text;
 }
