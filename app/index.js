@@ -1,0 +1,7 @@
+// Hermes has no Intl.PluralRules, which i18next needs.
+import 'intl-pluralrules';
+import { AppRegistry } from 'react-native';
+import { name } from './app.json';
+import { App } from './src/App';
+
+AppRegistry.registerComponent(name, () => App);

@@ -1,0 +1,66 @@
+import {
+  DEFAULT_STARTING_MONEY,
+  formatAmount,
+  GAME_MODES,
+  parseAmount,
+  type GameMode,
+} from '@board-game-money/ledger';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useServerCall } from '../hooks/useServerCall';
+import { space } from '../theme';
+import { EntranceForm, useEntrance } from './entrance';
+import { PresetPreview, useAmountInput } from './payment';
+import { AppText, Field, SegmentedControl } from './ui';
+
+export function CreateGameScreen(): ReactElement {
+  const { t } = useTranslation();
+  const entrance = useEntrance();
+  const [mode, setMode] = useState<GameMode>('classic');
+  const [typedMoney, setTypedMoney] = useState(
+    formatAmount(DEFAULT_STARTING_MONEY)
+  );
+  const moneyInput = useAmountInput(typedMoney, setTypedMoney);
+  const money = parseAmount(typedMoney);
+  const { busy, call } = useServerCall('createRoom');
+
+  async function create(name: string, startingMoney: number): Promise<void> {
+    const room = (await call({ name, mode, startingMoney }))?.value;
+    if (room) entrance.enter(room.roomId, room.code);
+  }
+
+  return (
+    <EntranceForm
+      title={t('home.create')}
+      entrance={entrance}
+      busy={busy}
+      onSubmit={money.refusal ? null : (name) => create(name, money.value)}
+    >
+      <Field
+        {...moneyInput}
+        testID="starting-money-input"
+        label={t('create.startingMoney')}
+        refusal={entrance.shown(money)}
+      />
+      <View style={styles.mode}>
+        <AppText size="small" weight="semibold" color="secondary">
+          {t('create.mode')}
+        </AppText>
+        <SegmentedControl
+          onCard
+          label={t('create.mode')}
+          values={GAME_MODES}
+          value={mode}
+          labelOf={(value) => t(`mode.${value}`)}
+          onChange={setMode}
+        />
+        <PresetPreview mode={mode} />
+      </View>
+    </EntranceForm>
+  );
+}
+
+const styles = StyleSheet.create({
+  mode: { gap: space.normal },
+});

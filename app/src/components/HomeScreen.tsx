@@ -1,0 +1,56 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useHomeStore } from '../stores/homeStore';
+import { space } from '../theme';
+import { Logo, ResumeCard } from './entrance';
+import { ScreenFrame, ScrollBody } from './frame';
+import { AppText, Banner, Button, Spinner } from './ui';
+
+export function HomeScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isFocused = useIsFocused();
+  const { signIn, note } = useHomeStore();
+  const disabled = signIn !== 'done';
+
+  return (
+    <ScreenFrame>
+      <ScrollBody gap={space.roomy}>
+        <View style={styles.welcome}>
+          <Logo />
+          <AppText role="heading" size="title" weight="bold" centered>
+            {t('common.appName')}
+          </AppText>
+          <AppText color="secondary" centered>
+            {t('home.tagline')}
+          </AppText>
+        </View>
+        {signIn === 'pending' && <Spinner label={t('home.signingIn')} />}
+        {note && <Banner text={t(`home.note.${note}`)} />}
+        {isFocused && <ResumeCard />}
+        <Button
+          color="accent"
+          label={t('home.create')}
+          disabled={disabled}
+          onPress={() => navigation.navigate('CreateGame')}
+        />
+        <Button
+          label={t('home.join')}
+          disabled={disabled}
+          onPress={() => navigation.navigate('Join')}
+        />
+      </ScrollBody>
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  welcome: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.roomy,
+  },
+});

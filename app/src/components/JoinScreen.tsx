@@ -1,0 +1,58 @@
+import { parseCode, type Refusal } from '@board-game-money/ledger';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useServerCall } from '../hooks/useServerCall';
+import type { Routes } from '../navigation/routes';
+import { EntranceForm, Scanner, useEntrance } from './entrance';
+import { Field } from './ui';
+
+export function JoinScreen({
+  route,
+}: NativeStackScreenProps<Routes, 'Join'>): ReactElement {
+  const { t } = useTranslation();
+  const entrance = useEntrance();
+  const [typedCode, setTypedCode] = useState(route.params?.code ?? '');
+  const [lastTry, setLastTry] = useState<{
+    name: string;
+    code: string;
+    refusal?: Refusal;
+  }>();
+  const parsed = parseCode(typedCode);
+  const { busy, call } = useServerCall('joinRoom');
+
+  // The server's reason stays beside its field until either field is edited.
+  const refusal =
+    lastTry?.code === parsed.value && lastTry?.name === entrance.name.value
+      ? lastTry?.refusal
+      : undefined;
+  const isAboutName = refusal?.reason === 'nameTaken';
+
+  async function join(name: string, code: string): Promise<void> {
+    const answer = await call({ code, name });
+    if (answer?.value) entrance.enter(answer.value.roomId, code);
+    else setLastTry({ name, code, refusal: answer?.refusal });
+  }
+
+  return (
+    <EntranceForm
+      title={t('home.join')}
+      entrance={entrance}
+      code={parsed.value}
+      nameRefusal={isAboutName ? refusal : undefined}
+      busy={busy}
+      onSubmit={parsed.refusal ? null : (name) => join(name, parsed.value)}
+    >
+      <Field
+        testID="code-input"
+        label={t('join.code')}
+        placeholder={t('join.codeHint')}
+        autoCapitalize="characters"
+        value={typedCode}
+        onChangeText={setTypedCode}
+        refusal={entrance.shown(parsed) ?? (isAboutName ? undefined : refusal)}
+      />
+      <Scanner onCode={setTypedCode} />
+    </EntranceForm>
+  );
+}

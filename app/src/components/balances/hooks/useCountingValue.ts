@@ -1,0 +1,28 @@
+import { useEffect, useRef, useState } from 'react';
+import { prefersReducedMotion } from '../../../services/motion';
+
+const COUNT_MS = 400;
+
+/** Counts from the figure shown to `target`, and always lands on it. */
+export function useCountingValue(target: number): number {
+  const [shown, setShown] = useState(target);
+  const latest = useRef(target);
+
+  useEffect(() => {
+    const from = latest.current;
+    if (from === target) return undefined;
+    let startedAt: number | undefined;
+    // The frame's own time keeps all cards in step, so a debit never runs ahead of its credit.
+    let frame = requestAnimationFrame(function count(now) {
+      startedAt ??= now;
+      const remaining = Math.max(1 - (now - startedAt) / COUNT_MS, 0);
+      const gap = (from - target) * remaining ** 3;
+      latest.current = target + Math.trunc(gap);
+      setShown(latest.current);
+      if (latest.current !== target) frame = requestAnimationFrame(count);
+    });
+    return () => cancelAnimationFrame(frame);
+  }, [target]);
+
+  return prefersReducedMotion() ? target : shown;
+}

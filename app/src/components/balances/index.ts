@@ -1,0 +1,1 @@
+export { BalancesTab } from './components/BalancesTab';

@@ -1,0 +1,49 @@
+import { formatValue } from '@board-game-money/ledger';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import {
+  enterCalculatorValue,
+  useCalculatorStore,
+} from '../../../stores/calculatorStore';
+import { myBalance, useGame } from '../../../stores/roomStore';
+import { space } from '../../../theme';
+import { AppText, Chip } from '../../ui';
+
+export function Shortcuts(): ReactElement {
+  const { t } = useTranslation();
+  const balance = useGame(myBalance);
+  const results = useCalculatorStore((state) => state.results);
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.strip}
+      contentContainerStyle={styles.chips}
+    >
+      <Chip onPress={() => enterCalculatorValue(balance)} style={styles.chip}>
+        <AppText size="small" weight="semibold" color="accent">
+          {t('calculator.myBalance')}
+        </AppText>
+      </Chip>
+      {results.map((result) => (
+        <Chip
+          key={result.toFraction()}
+          aria-label={t('calculator.reuse', { value: formatValue(result) })}
+          onPress={() => enterCalculatorValue(result)}
+          style={styles.chip}
+        >
+          <AppText size="small" weight="semibold" centered figure>
+            {formatValue(result)}
+          </AppText>
+        </Chip>
+      ))}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { flexGrow: 0, flexShrink: 0 },
+  chips: { gap: space.tight },
+  chip: { flexGrow: 0, paddingHorizontal: space.roomy },
+});

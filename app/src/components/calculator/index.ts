@@ -1,0 +1,4 @@
+export { CalculatorTab } from './components/CalculatorTab';
+export { Keypad } from './components/Keypad';
+export { useAmountOffer } from './hooks/useAmountOffer';
+export { limitText, offerProblem } from './utils/hints';

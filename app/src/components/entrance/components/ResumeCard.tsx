@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { showOverHome } from '../../../navigation/routes';
+import { useSessionStore } from '../../../stores/sessionStore';
+import { space } from '../../../theme';
+import { AppText, Card, Tappable } from '../../ui';
+
+export function ResumeCard(): ReactElement | null {
+  const { t } = useTranslation();
+  const code = useSessionStore(({ currentRoomId, game }) =>
+    currentRoomId ? game.code : null
+  );
+  if (code === null) return null;
+
+  return (
+    <Tappable onPress={() => showOverHome('Room')}>
+      <Card hero highlighted style={styles.card}>
+        <View style={styles.words}>
+          <AppText size="title" weight="bold">
+            {t('home.resume')}
+          </AppText>
+          <AppText color="secondary">{t('home.room', { code })}</AppText>
+        </View>
+        <AppText size="title" color="accent" aria-hidden>
+          →
+        </AppText>
+      </Card>
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingVertical: space.wide,
+    paddingHorizontal: space.gutter,
+  },
+  words: { flex: 1 },
+});

@@ -1,0 +1,98 @@
+import {
+  lazy,
+  Suspense,
+  useCallback,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, Linking, StyleSheet, View } from 'react-native';
+import type { CameraProblem } from '../../../services/camera/types';
+import { lightHaptic } from '../../../services/haptics';
+import { codeIn } from '../../../services/joinLinks';
+import { colors, radius } from '../../../theme';
+import { AppText, Banner, Button } from '../../ui';
+
+const QrCamera = lazy(() => import('../../../services/camera/QrCamera'));
+
+interface ScannerProps {
+  /** Must be stable, or the camera restarts. */
+  onCode: (code: string) => void;
+}
+
+export function Scanner({ onCode }: ScannerProps): ReactElement {
+  const { t } = useTranslation();
+  const [state, setState] = useState<
+    'closed' | 'open' | 'foreign' | CameraProblem
+  >('closed');
+  // A camera reports the same code many times before the next render closes it.
+  const hasFired = useRef(false);
+
+  const read = useCallback(
+    (text: string) => {
+      if (hasFired.current) return;
+      const code = codeIn(text);
+      setState(code ? 'closed' : 'foreign');
+      if (!code) return;
+      hasFired.current = true;
+      lightHaptic();
+      onCode(code);
+    },
+    [onCode]
+  );
+
+  function open(): void {
+    hasFired.current = false;
+    Keyboard.dismiss();
+    setState('open');
+  }
+
+  if (state === 'open' || state === 'foreign') {
+    return (
+      <>
+        <Suspense fallback={<View style={styles.viewfinder} />}>
+          <QrCamera
+            style={styles.viewfinder}
+            onText={read}
+            onProblem={setState}
+          />
+        </Suspense>
+        {state === 'foreign' ? (
+          <Banner text={t('join.foreignQr')} />
+        ) : (
+          <AppText size="small" color="secondary" centered>
+            {t('join.aim')}
+          </AppText>
+        )}
+        <Button
+          compact
+          label={t('join.closeScanner')}
+          onPress={() => setState('closed')}
+        />
+      </>
+    );
+  }
+  return (
+    <>
+      {state !== 'closed' && <Banner text={t(`join.camera.${state}`)} />}
+      {state === 'blocked' && (
+        <Button
+          compact
+          label={t('join.openSettings')}
+          onPress={() => Linking.openSettings()}
+        />
+      )}
+      <Button compact label={t('join.scan')} onPress={open} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  viewfinder: {
+    height: 200,
+    borderRadius: radius.button,
+    overflow: 'hidden',
+    backgroundColor: colors.page,
+  },
+});

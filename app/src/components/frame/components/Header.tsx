@@ -1,0 +1,69 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { sizes, space, type ColorName } from '../../../theme';
+import { AppText, Tappable } from '../../ui';
+import { BalanceNotice } from './BalanceNotice';
+
+export interface HeaderProps {
+  /** Home has none, and no way back. */
+  title?: string;
+  subtitle?: ReactNode;
+  tint?: ColorName;
+  action?: ReactNode;
+}
+
+export function Header({
+  title,
+  subtitle,
+  tint,
+  action,
+}: HeaderProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <View style={styles.header}>
+      {title && (
+        <Tappable
+          aria-label={t('common.back')}
+          onPress={() => navigation.goBack()}
+        >
+          <AppText
+            size="title"
+            color={tint ?? 'accent'}
+            centered
+            allowFontScaling={false}
+          >
+            ←
+          </AppText>
+        </Tappable>
+      )}
+      <View style={styles.middle}>
+        {title && (
+          <AppText
+            role="heading"
+            size="large"
+            weight="semibold"
+            color={tint}
+            figure
+          >
+            {title}
+          </AppText>
+        )}
+        {subtitle}
+        <BalanceNotice />
+      </View>
+      {action}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    minHeight: sizes.touch,
+    paddingHorizontal: space.normal,
+  },
+  middle: { flex: 1, justifyContent: 'center', paddingHorizontal: space.tight },
+});

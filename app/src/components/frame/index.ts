@@ -1,0 +1,2 @@
+export { ScreenFrame } from './components/ScreenFrame';
+export { ScrollBody } from './components/ScrollBody';

@@ -1,0 +1,86 @@
+import { lazy, Suspense, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { copyText } from '../../../services/clipboard';
+import { joinLink } from '../../../services/joinLinks';
+import { shareText } from '../../../services/share';
+import { showProblem, showSuccess } from '../../../services/toast';
+import { colors, radius, sizes, space } from '../../../theme';
+import { AppText, Button } from '../../ui';
+
+const QrCode = lazy(() => import('./QrCode'));
+/** Four modules of a 21-module code, as the QR standard asks. */
+const QUIET_ZONE = (sizes.qr * 4) / 21;
+
+interface InvitationProps {
+  code: string;
+}
+
+export function Invitation({ code }: InvitationProps): ReactElement {
+  const { t } = useTranslation();
+
+  function copy(): void {
+    copyText(code);
+    showSuccess(t('lobby.copied'));
+  }
+
+  function share(): void {
+    shareText(t('lobby.invitation', { code, link: joinLink(code) })).then(
+      (outcome) =>
+        outcome === 'copied' && showSuccess(t('lobby.invitationCopied')),
+      () => showProblem(t('lobby.shareFailed'))
+    );
+  }
+
+  return (
+    <>
+      <AppText
+        testID="room-code"
+        size="hero"
+        weight="bold"
+        centered
+        figure
+        selectable
+        style={styles.code}
+      >
+        {code}
+      </AppText>
+      <View style={styles.row}>
+        <View
+          testID="room-qr"
+          accessible
+          role="img"
+          aria-label={t('lobby.qr', { code })}
+          style={styles.tile}
+        >
+          <Suspense>
+            <QrCode value={code} size={sizes.qr} quietZone={QUIET_ZONE} />
+          </Suspense>
+        </View>
+        <View style={styles.actions}>
+          <Button compact label={t('lobby.copy')} onPress={copy} />
+          <Button compact label={t('lobby.share')} onPress={share} />
+        </View>
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  code: { letterSpacing: 2 },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.roomy,
+  },
+  tile: {
+    width: sizes.qr,
+    height: sizes.qr,
+    borderRadius: radius.button,
+    overflow: 'hidden',
+    backgroundColor: colors.text,
+  },
+  actions: { flexGrow: 1, gap: space.normal },
+});

@@ -1,0 +1,32 @@
+import { checkStart } from '@board-game-money/ledger';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useServerCall } from '../../../hooks/useServerCall';
+import { refusalText } from '../../../locales';
+import { useGame, useIsOffline } from '../../../stores/roomStore';
+import { AppText, Button } from '../../ui';
+
+export function StartButton(): ReactElement {
+  const { t } = useTranslation();
+  const { room, myId } = useGame((game) => game);
+  const isOffline = useIsOffline();
+  const { busy, call } = useServerCall('startGame');
+  const refusal = checkStart(room, myId);
+
+  return (
+    <>
+      {refusal && (
+        <AppText size="small" color="secondary" centered>
+          {refusalText(refusal)}
+        </AppText>
+      )}
+      <Button
+        color="accent"
+        label={t('lobby.start')}
+        busy={busy}
+        disabled={refusal !== null || isOffline}
+        onPress={() => call({ roomId: room.id })}
+      />
+    </>
+  );
+}

@@ -1,0 +1,3 @@
+export { Invitation } from './components/Invitation';
+export { Roster } from './components/Roster';
+export { StartButton } from './components/StartButton';

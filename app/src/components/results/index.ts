@@ -1,0 +1,2 @@
+export { EndGameButton } from './components/EndGameButton';
+export { StandingRow } from './components/StandingRow';

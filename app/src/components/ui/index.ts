@@ -1,0 +1,13 @@
+export { AppText } from './AppText';
+export { Avatar } from './Avatar';
+export { Banner } from './Banner';
+export { Button } from './Button';
+export { Card } from './Card';
+export { Chip } from './Chip';
+export { ConfirmDialog } from './ConfirmDialog';
+export { Field, INPUT_LOOK } from './Field';
+export { Grid, Row } from './Grid';
+export { SegmentedControl } from './SegmentedControl';
+export { Spinner } from './Spinner';
+export { Tappable } from './Tappable';
+export { Toasts } from './Toasts';

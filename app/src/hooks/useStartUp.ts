@@ -1,0 +1,27 @@
+import { useEffect, useState } from 'react';
+import { watchDevice } from '../services/deviceState';
+import { followRoom } from '../stores/followRoom';
+import { useSessionStore } from '../stores/sessionStore';
+import { retrySignIn, signIn } from '../stores/signIn';
+
+/** Reads the local session, signs in, and follows the current room. True once the session is read. */
+export function useStartUp(): boolean {
+  const [isReady, setReady] = useState(false);
+  const roomId = useSessionStore(({ currentRoomId }) => currentRoomId);
+  const myId = useSessionStore(({ deviceUserId }) => deviceUserId);
+
+  useEffect(() => {
+    void Promise.resolve(useSessionStore.persist.rehydrate()).then(() => {
+      setReady(true);
+      return signIn();
+    });
+    return watchDevice(({ online }) => online && retrySignIn());
+  }, []);
+
+  useEffect(
+    () => (roomId && myId ? followRoom(roomId, myId) : undefined),
+    [roomId, myId]
+  );
+
+  return isReady;
+}

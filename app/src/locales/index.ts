@@ -1,0 +1,30 @@
+import { formatAmount, type Refusal } from '@board-game-money/ledger';
+import i18next from 'i18next';
+import { initReactI18next } from 'react-i18next';
+import { en } from './en';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof en };
+  }
+}
+
+void i18next.use(initReactI18next).init({
+  lng: 'en',
+  resources: { en: { translation: en } },
+  // Strings only ever reach <Text>, which shows them as they are.
+  interpolation: { escapeValue: false },
+});
+
+export const { t } = i18next;
+
+export function refusalText({
+  reason,
+  names = [],
+  shortfall,
+}: Refusal): string {
+  const text = t(`refusal.${reason}`, { names: names.join(', ') });
+  return shortfall
+    ? t('payment.shortfall', { reason: text, amount: formatAmount(shortfall) })
+    : text;
+}

@@ -1,0 +1,12 @@
+export function withDeadline<Value>(
+  work: Promise<Value>,
+  milliseconds: number
+): Promise<Value> {
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(
+      () => reject(new Error('Timed out')),
+      milliseconds
+    );
+    work.then(resolve, reject).finally(() => clearTimeout(timer));
+  });
+}

@@ -1,0 +1,1 @@
+export { default as Gradient } from 'react-native-linear-gradient';

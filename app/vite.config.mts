@@ -1,0 +1,23 @@
+import react from '@vitejs/plugin-react';
+import { defineConfig } from 'vite';
+
+const EXTENSIONS = ['.tsx', '.ts', '.mjs', '.js', '.json'];
+
+export default defineConfig({
+  root: 'app/web',
+  base: './',
+  plugins: [react()],
+  define: { __DEV__: 'false', global: 'globalThis' },
+  resolve: {
+    alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
+    extensions: [
+      ...EXTENSIONS.map((extension) => `.web${extension}`),
+      ...EXTENSIONS,
+    ],
+  },
+  build: {
+    emptyOutDir: true,
+    chunkSizeWarningLimit: 1_000,
+    rolldownOptions: { moduleTypes: { '.js': 'jsx' } },
+  },
+});
