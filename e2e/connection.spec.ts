@@ -1,0 +1,165 @@
+import {
+  BANNER,
+  expect,
+  expectBalances,
+  payFrom,
+  recordTexts,
+  sentPayments,
+  storedTotals,
+  test,
+} from './support';
+
+const UNKNOWN = 'We don’t know yet whether the payment went through';
+
+const OUTAGES = {
+  'the device reports a loss': (phone, down) =>
+    phone.page.context().setOffline(down),
+  'the link is cut': ({ link }, down) =>
+    down ? link.fail('cut') : link.restore(),
+  'traffic is dropped silently': ({ link }, down) =>
+    down ? link.fail('silent') : link.restore(),
+};
+
+for (const [name, setOutage] of Object.entries(OUTAGES)) {
+  test(`when ${name}, money stops, nothing is queued, and it recovers by itself`, async ({
+    devices,
+  }) => {
+    const table = await devices.game(3, { phoneCount: 2 });
+    const [aki, ben] = table.phones;
+    await ben.tap(ben.card('Aki'), '+200');
+    for (const phone of table.phones) await setOutage(phone, true);
+
+    for (const phone of table.phones)
+      await expect(phone.text(BANNER)).toBeVisible();
+    for (const control of [
+      aki.button('Send'),
+      aki.button('Bank'),
+      aki.button('Pay the bank'),
+      aki.card('Ben'),
+      ben.part('submit'),
+    ]) {
+      await expect(control).toBeDisabled();
+    }
+    await ben.part('submit').tap({ force: true });
+    await payFrom(table, 2, [0], 50);
+
+    for (const phone of table.phones) await setOutage(phone, false);
+    await expectBalances([aki], { Aki: '15,050', Cy: '14,950' });
+    await expect(aki.text(BANNER)).toBeHidden();
+    await expect(ben.part('submit')).toBeEnabled();
+    expect(await storedTotals(table)).toEqual([50]);
+  });
+}
+
+test('the banner does not flash at a normal start, even on a slow link', async ({
+  devices,
+}) => {
+  const [aki] = (await devices.game(2, { phoneCount: 1 })).phones;
+  aki.link.delay = 150;
+  await aki.page.reload();
+  const alerts = await recordTexts(aki, '[role=alert]');
+  await aki.tap(
+    aki.button(/Resume/),
+    aki.card('Ben'),
+    '+5',
+    aki.part('submit')
+  );
+  await expectBalances([aki], { Ben: '15,005' });
+  expect(await alerts()).toEqual(['Sent 5 to Ben']);
+});
+
+async function readyToPay200(devices) {
+  const table = await devices.game(2, { phoneCount: 1 });
+  const [aki] = table.phones;
+  await aki.tap(aki.card('Ben'), '+200');
+  return [table, aki];
+}
+
+test('when only the reply is lost, the entry is the success', async ({
+  devices,
+}) => {
+  const [table, aki] = await readyToPay200(devices);
+  aki.link.fail('noReply', ['functions']);
+  await aki.submit();
+  await expect(aki.text('Sent 200 to Ben')).toBeVisible();
+  await expectBalances([aki], { Aki: '14,800' });
+  expect(await storedTotals(table)).toEqual([200]);
+});
+
+test('after a time-out the draft is kept, and a late entry is the success', async ({
+  devices,
+}) => {
+  const [table, aki] = await readyToPay200(devices);
+  aki.link.fail('noReply');
+  await aki.submit();
+  await expect(aki.part('submit')).toHaveAttribute('aria-busy', 'true');
+  await expect(aki.text(UNKNOWN)).toBeVisible();
+  await expect(aki.part('summary')).toContainText('Total 200Not confirmed yet');
+
+  aki.link.restore();
+  await expect(aki.text('Sent 200 to Ben')).toBeVisible();
+  await expectBalances([aki], { Aki: '14,800' });
+  expect(await storedTotals(table)).toEqual([200]);
+});
+
+test('sending again pays once, also after leaving the screen', async ({
+  devices,
+}) => {
+  const [table, aki] = await readyToPay200(devices);
+  aki.link.fail('noReply');
+  await aki.submit();
+  await expect.poll(() => storedTotals(table).catch(() => [])).toEqual([200]);
+  aki.link.fail('cut', ['functions']);
+  await expect(aki.text(UNKNOWN)).toBeVisible();
+
+  aki.link.restore();
+  aki.link.fail('silent', ['firestore']);
+  await aki.tap('Back', 'Send', aki.part('submit'));
+  await expect(aki.text('Sent 200 to Ben')).toBeVisible();
+  expect(await storedTotals(table)).toEqual([200]);
+
+  aki.link.restore();
+  await aki.tap(aki.card('Ben'), '+200', aki.part('submit'));
+  await expectBalances([aki], { Aki: '14,600' });
+});
+
+test('an app killed before its payment arrived offers it again under the same id', async ({
+  devices,
+}) => {
+  const [table, aki] = await readyToPay200(devices);
+  aki.link.fail('silent', ['functions']);
+  await aki.submit();
+  await expect
+    .poll(async () => (await aki.session()).game.openRequests)
+    .toHaveLength(1);
+  const { lastRequestId } = (await aki.session()).game;
+
+  await aki.page.reload();
+  aki.link.restore();
+  await aki.tap(
+    aki.button(/Resume/),
+    'Unconfirmed: 200 to Ben',
+    aki.part('submit')
+  );
+  await expectBalances([aki], { Aki: '14,800' });
+  expect(sentPayments(aki)).toMatchObject([{ requestId: lastRequestId }]);
+  expect(await storedTotals(table)).toEqual([200]);
+});
+
+test('an app killed after its payment arrived finds it, however far back', async ({
+  devices,
+}) => {
+  const [table, aki] = await readyToPay200(devices);
+  aki.link.fail('noReply');
+  await aki.submit();
+  await expect.poll(() => storedTotals(table).catch(() => [])).toEqual([200]);
+  await aki.page.goto('about:blank');
+  for (let count = 0; count < 25; count += 1) await payFrom(table, 1, [], 1);
+
+  aki.link.restore();
+  await aki.launch();
+  await expect(aki.text('Sent 200 to Ben')).toBeVisible();
+  await aki.tap(aki.button(/Resume/));
+  await expectBalances([aki], { Aki: '14,800' });
+  await expect(aki.button(/Unconfirmed/)).toBeHidden();
+});

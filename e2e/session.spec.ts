@@ -1,0 +1,80 @@
+import { SESSION_KEY } from '../scripts/lib/phone';
+import {
+  BANNER,
+  database,
+  expect,
+  expectBalances,
+  payFrom,
+  test,
+} from './support';
+
+test('a slow sign-in shows a spinner, and a failed one a toast that retries', async ({
+  devices,
+}) => {
+  const phone = await devices.unboxed();
+  phone.link.fail('silent');
+  await phone.launch();
+  await expect(phone.control('progressbar', 'Connecting…')).toBeVisible();
+  await expect(phone.button('Create game')).toBeDisabled();
+
+  phone.link.fail('cut');
+  await expect(phone.text('Could not connect')).toBeVisible();
+  await expect(phone.button('Join game')).toBeDisabled();
+  phone.link.restore();
+  await phone.tap('Retry');
+  await expect(phone.button('Create game')).toBeEnabled();
+});
+
+test('opening the app offline keeps the identity and the Resume card', async ({
+  devices,
+}) => {
+  const table = await devices.game(2, { phoneCount: 1 });
+  const [aki] = table.phones;
+  aki.link.fail('cut');
+  await aki.page.reload();
+  await aki.tap(aki.button(/Resume/));
+  await expect(aki.text(BANNER)).toBeVisible();
+
+  await payFrom(table, 1, [0], 5);
+  aki.link.restore();
+  await expectBalances([aki], { Aki: '15,005' });
+  expect((await aki.session()).deviceUserId).toBe(table.ids[0]);
+});
+
+test('a corrupt session leads to Home with a message, and the code brings the seat back', async ({
+  devices,
+}) => {
+  const {
+    code,
+    phones: [aki],
+  } = await devices.game(2, { phoneCount: 1 });
+  const wrongShape = JSON.stringify({
+    version: 1,
+    state: { ...(await aki.session()), currentRoomId: 'a/b' },
+  });
+  for (const corrupt of ['{"state":{"dev', wrongShape]) {
+    await aki.page.evaluate(
+      ([key, value]) => localStorage.setItem(key, value),
+      [SESSION_KEY, corrupt]
+    );
+    await aki.page.reload();
+    await expect(aki.text('could not be read')).toBeVisible();
+    await expect(aki.button('Join game')).toBeEnabled();
+  }
+  await aki.askToJoin(code, 'Aki');
+  await expect(aki.button('Bank')).toBeEnabled();
+});
+
+test('a session whose room is gone leads to Home with a message', async ({
+  devices,
+}) => {
+  const {
+    roomId,
+    phones: [aki],
+  } = await devices.lobby(1);
+  await aki.page.goto('about:blank');
+  await database.doc(`rooms/${roomId}`).delete();
+  await aki.launch();
+  await expect(aki.text('You are no longer in that game')).toBeVisible();
+  await expect(aki.button(/Resume/)).toBeHidden();
+});
