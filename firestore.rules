@@ -16,7 +16,13 @@ service cloud.firestore {
       allow get: if isPlayerOf(resource);
 
       match /players/{playerId} {
-        allow read: if playsHere();
+        // The app reads its own seat to test the link, and this spares that a billed look-up.
+        function isOwnSeat() {
+          return request.auth != null && request.auth.uid == playerId && !resource.data.removed;
+        }
+
+        allow get: if isOwnSeat() || playsHere();
+        allow list: if playsHere();
       }
 
       match /transactions/{entryId} {

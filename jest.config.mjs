@@ -15,11 +15,16 @@ const phone = (platform) => ({
   preset: '@react-native/jest-preset',
   haste: { defaultPlatform: platform, platforms: [platform, 'native'] },
   testMatch: ['<rootDir>/app/test/**/*.test.ts?(x)'],
-  setupFilesAfterEnv: ['<rootDir>/app/test/nativeModules.tsx'],
+  setupFilesAfterEnv: ['<rootDir>/app/test/nativeModules.ts'],
   // These packages ship source that Node cannot run as it is.
   transformIgnorePatterns: [
-    'node_modules/(?!(.*react-native|@react-navigation|@shopify|standard-navigation|qr/))',
+    'node_modules/(?!(.*react-native|@react-navigation|@shopify|standard-navigation|qr/|firebase/|@firebase/(functions|component|logger)))',
   ],
+  // Firestore's phone build needs XMLHttpRequest, so its Node build talks to the emulator.
+  moduleNameMapper: {
+    '^@firebase/(firestore|util)$':
+      '<rootDir>/node_modules/@firebase/$1/dist/index.node.cjs.js',
+  },
 });
 
 export default {
@@ -33,6 +38,11 @@ export default {
     },
     phone('ios'),
     phone('android'),
+    {
+      ...shared,
+      displayName: 'phone-build',
+      testMatch: ['<rootDir>/scripts/test/*.test.ts'],
+    },
     {
       ...shared,
       displayName: 'server',

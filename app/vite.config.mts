@@ -4,7 +4,6 @@ import { defineConfig } from 'vite';
 const EXTENSIONS = ['.tsx', '.ts', '.mjs', '.js', '.json'];
 
 export default defineConfig({
-  root: 'app/web',
   base: './',
   plugins: [react()],
   define: { __DEV__: 'false', global: 'globalThis' },

@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import { expect, payFrom, test } from './support';
 
 /** The `seq` of each row in view, from the top. */
@@ -12,6 +13,21 @@ const rowsInView = (phone) =>
       .sort(([first], [second]) => first - second)
       .map(([, seq]) => seq)
   );
+
+const sentQueries = ({ link }) =>
+  link.requests
+    .flatMap(({ body }) => [...new URLSearchParams(body).values()])
+    .filter((message) => message.includes('structuredQuery'))
+    .map((message) => JSON.parse(message).addTarget.query.structuredQuery);
+
+const indexFor = ({ from, where: { fieldFilter }, orderBy }) => ({
+  collectionGroup: from[0].collectionId,
+  queryScope: 'COLLECTION',
+  fields: [
+    { ...fieldFilter.field, arrayConfig: fieldFilter.op.replace('ARRAY_', '') },
+    { ...orderBy[0].field, order: orderBy[0].direction },
+  ],
+});
 
 test('History pages back with no gap or duplicate while new entries arrive', async ({
   devices,
@@ -29,7 +45,7 @@ test('History pages back with no gap or duplicate while new entries arrive', asy
   );
   await expect(aki.part('entry-81')).toContainText('Bank → Cy');
   const olderPages = () =>
-    aki.link.requests.filter(({ body }) => body.includes('startAt')).length;
+    sentQueries(aki).filter(({ startAt }) => startAt).length;
   expect(olderPages()).toBe(0);
 
   await payFrom(table, 2, [], 1);
@@ -54,4 +70,12 @@ test('History pages back with no gap or duplicate while new entries arrive', asy
   await expect(aki.part(/^entry-/)).toHaveText([/Ben → Aki.*\+777/]);
   await payFrom(table, 2, [0], 9);
   await expect(aki.part(/^entry-/)).toHaveCount(2);
+
+  // Production refuses a filtered, ordered query without its index. The emulator does not.
+  const needed = sentQueries(aki)
+    .filter(({ where }) => where)
+    .map(indexFor);
+  expect(needed).toEqual(
+    JSON.parse(readFileSync('firestore.indexes.json', 'utf8')).indexes
+  );
 });

@@ -1,9 +1,9 @@
 import type { Entry, Player, Room } from '@board-game-money/ledger';
 import {
-  collection,
   disableNetwork,
   doc,
   enableNetwork,
+  getDocFromServer,
   onSnapshot,
   onSnapshotsInSync,
   type DocumentSnapshot,
@@ -11,8 +11,9 @@ import {
   type QuerySnapshot,
   type Unsubscribe,
 } from 'firebase/firestore';
+import { auth } from '../firebaseApp';
 import { database } from './database';
-import { entryExists, newestEntries } from './entries';
+import { roomSources } from './sources';
 
 /** The room at one instant, as the server has it. */
 export interface RoomData {
@@ -71,17 +72,17 @@ function listen(
     });
   };
 
-  const roomRef = doc(database, 'rooms', roomId);
+  const sources = roomSources(database, roomId);
   return [
-    onSnapshot(roomRef, WITH_METADATA, (next) => (room = next), onError),
+    onSnapshot(sources.room, WITH_METADATA, (next) => (room = next), onError),
     onSnapshot(
-      collection(roomRef, 'players'),
+      sources.players,
       WITH_METADATA,
       (next) => (players = next),
       onError
     ),
     onSnapshot(
-      newestEntries(roomId),
+      sources.newestEntries,
       WITH_METADATA,
       (next) => (page = next),
       onError
@@ -105,13 +106,20 @@ export function openRoomFeed(roomId: string, events: FeedEvents): RoomFeed {
 
   return {
     close,
-    // A listened document would be answered from memory, so this asks for one that never exists.
-    probe: () => entryExists(roomId, 'probe'),
+    // A document with a listener of its own would be answered from memory. One seat has none.
+    probe: () =>
+      getDocFromServer(
+        doc(roomSources(database, roomId).players, auth.currentUser?.uid)
+      ),
     reconnect: () => {
       // Left alone, Firestore backs off for up to a minute. It runs these two in order.
       void disableNetwork(database);
       void enableNetwork(database);
-      if (listeners.length === 0) listeners = listen(roomId, events, fail);
+      // New listeners hear nothing from before the restart. Started before the old
+      // ones stop, they take over their place in the stream, and no read is paid twice.
+      const fresh = listen(roomId, events, fail);
+      close();
+      listeners = fresh;
     },
   };
 }

@@ -1,0 +1,50 @@
+import {
+  configure,
+  fireEvent,
+  render,
+  screen,
+} from '@testing-library/react-native';
+import { deleteApp } from 'firebase/app';
+import { seatGuests } from '../../scripts/lib/table';
+import { App } from '../src/App';
+import { firebaseApp } from '../src/services/firebaseApp';
+import { backend } from '../src/services/settings';
+import { leaveRoom, useSessionStore } from '../src/stores/sessionStore';
+
+configure({ asyncUtilTimeout: 30_000 });
+
+beforeEach(() => {
+  // Snapshots arrive from the emulator in their own time, outside any act().
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+  leaveRoom(null);
+});
+afterAll(() => deleteApp(firebaseApp));
+
+export const launch = () => render(<App />);
+
+export async function tap(name, role = 'button') {
+  fireEvent.press(await screen.findByRole(role, { name, disabled: false }), {
+    nativeEvent: {},
+  });
+}
+
+/** Aki hosts on the screens, and Ben plays through the callables. */
+export async function hostLobby() {
+  launch();
+  await tap('Create game');
+  fireEvent.changeText(screen.getByTestId('name-input'), 'Aki');
+  fireEvent.press(screen.getByTestId('submit'));
+  await screen.findByTestId('room-code');
+
+  const {
+    currentRoomId: roomId,
+    deviceUserId,
+    game: { code },
+  } = useSessionStore.getState();
+  const [ben] = await seatGuests(backend, code, ['Ben']);
+  return {
+    code,
+    benPays: (amountEach) =>
+      ben.call('transfer', { roomId, toPlayerIds: [deviceUserId], amountEach }),
+  };
+}
