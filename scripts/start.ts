@@ -8,6 +8,7 @@ const APP_PORT = 5173;
 
 export async function main(): Promise<void> {
   await requireFreePorts([APP_PORT]);
+  console.log('Starting the Firebase emulators…');
   const { backend, logFile, stopped } = await startEmulators({
     name: 'local',
     config: firebaseJson.emulators,

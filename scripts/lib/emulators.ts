@@ -108,7 +108,6 @@ export async function startEmulators(
     portSettings(config).flatMap(([emulator, key]) => emulator[key] ?? [])
   );
 
-  process.stdout.write('Starting the Firebase emulators…\n');
   const backend = localBackend(LOOPBACK, config);
   const folder = resolve('.build', name, 'backend');
   await writeBackendFolder({

@@ -1,14 +1,19 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
 import { resolve } from 'node:path';
-import { build, preview } from 'vite';
+import sirv from 'sirv';
+import { build } from 'vite';
 import type { BackendSettings } from '../../app/src/services/backendSettings';
-import { onExit } from './lifetime';
 import { LOOPBACK } from './ports';
 
 export async function buildWebApp(
   folder: string,
-  backend: BackendSettings
+  backend: BackendSettings,
+  root = 'app/web'
 ): Promise<void> {
+  process.env.NODE_ENV = 'production';
   await build({
+    root,
     configFile: 'app/vite.config.mts',
     logLevel: 'warn',
     define: { __BACKEND__: JSON.stringify(backend) },
@@ -20,14 +25,16 @@ export async function buildWebApp(
 export async function serveWebApp(
   folder: string,
   backend: BackendSettings,
-  port: number
+  port: number,
+  root?: string
 ): Promise<string> {
-  await buildWebApp(folder, backend);
-  const server = await preview({
-    configFile: false,
-    build: { outDir: resolve(folder) },
-    preview: { host: LOOPBACK, port, strictPort: true },
-  });
-  onExit(() => server.close());
+  await buildWebApp(folder, backend, root);
+  await once(
+    createServer(sirv(folder, { dev: true, etag: true })).listen(
+      port,
+      LOOPBACK
+    ),
+    'listening'
+  );
   return `http://${LOOPBACK}:${port}`;
 }

@@ -1,0 +1,76 @@
+import { basename } from 'node:path';
+import type { LocalBackend } from '../../app/src/services/backendSettings';
+import { auditGame } from '../lib/audit';
+import { launchBrowser } from '../lib/browser';
+import { openDatabase, readGame } from '../lib/database';
+import { Failure } from '../lib/lifetime';
+import { startScratchApp } from '../lib/scratchApp';
+import { pay, startTable } from '../lib/table';
+import {
+  authorOf,
+  paymentOf,
+  readRecordedGame,
+  type RecordedGame,
+} from './recordedGame';
+import { playThroughScreens } from './throughScreens';
+
+async function playThroughCalls(
+  backend: LocalBackend,
+  game: RecordedGame
+): Promise<{ roomId: string; touches?: number }> {
+  const { roomId, players, host } = await startTable(backend, game.players, {
+    startingMoney: game.startingMoney,
+  });
+  const ids = players.map(({ id }) => id);
+  for (const [index, move] of game.moves.entries()) {
+    await pay(
+      authorOf(move, players),
+      roomId,
+      paymentOf(move, ids),
+      `move-${index}`
+    ).catch((error: Error) => {
+      throw new Failure(`Move ${index + 1} failed: ${error.message}`);
+    });
+  }
+  await host.call('endGame', { roomId });
+  return { roomId };
+}
+
+export async function main(args: string[]): Promise<void> {
+  const games = args
+    .filter((arg) => arg !== '--screens')
+    .map((path) => ({ name: basename(path), ...readRecordedGame(path) }));
+  if (games.length === 0)
+    throw new Failure('Usage: npm run replay -- [--screens] GAME.json…');
+
+  const { backend, appUrl } = await startScratchApp('replay');
+  const browser = args.includes('--screens') ? await launchBrowser() : null;
+  const database = openDatabase(backend);
+  let wrong = 0;
+
+  for (const game of games) {
+    const { roomId, touches } = await (browser
+      ? playThroughScreens({ browser, backend, appUrl }, game)
+      : playThroughCalls(backend, game));
+    const stored = await readGame(database, roomId);
+    const [balances, expected] = [
+      stored.players.map(({ balance }) => balance).join(' / '),
+      game.finalBalances.join(' / '),
+    ];
+    const faults = [
+      ...auditGame(stored),
+      ...(balances === expected ? [] : [`the record says ${expected}`]),
+    ];
+    const effort = touches
+      ? `, ${(touches / game.moves.length).toFixed(2)} touches a move`
+      : '';
+    console.log(
+      `${game.name}: ${game.moves.length} moves${effort}, ends on ${balances}: ${faults.join('; ') || 'as recorded'}`
+    );
+    if (faults.length > 0) wrong += 1;
+  }
+  if (wrong > 0)
+    throw new Failure(
+      `${wrong} of ${games.length} games did not end as recorded.`
+    );
+}

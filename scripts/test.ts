@@ -1,0 +1,88 @@
+import { existsSync, mkdirSync, readFileSync, rmSync } from 'node:fs';
+import { resolve } from 'node:path';
+import { installBrowser } from './lib/browser';
+import { Failure } from './lib/lifetime';
+import { run } from './lib/processes';
+import { startScratchApp } from './lib/scratchApp';
+import { chooseSteps } from './lib/steps';
+import { testEnvironment } from './lib/testSettings';
+
+const REPORT = resolve('test-results/report.json');
+const tally = { passed: 0, failed: 0 };
+
+let started: Promise<NodeJS.ProcessEnv> | undefined;
+const onEmulators = (): Promise<NodeJS.ProcessEnv> =>
+  (started ??= startScratchApp('test').then(testEnvironment));
+
+/** Jest's report or Playwright's. */
+type Report =
+  | Record<'numPassedTests' | 'numTotalTests', number>
+  | { stats: Record<'expected' | 'unexpected' | 'skipped', number> };
+
+/** A skipped test counts as a failed one. */
+function countReport(): void {
+  if (!existsSync(REPORT)) return;
+  const report = JSON.parse(readFileSync(REPORT, 'utf8')) as Report;
+  tally.passed +=
+    'stats' in report ? report.stats.expected : report.numPassedTests;
+  tally.failed +=
+    'stats' in report
+      ? report.stats.unexpected + report.stats.skipped
+      : report.numTotalTests - report.numPassedTests;
+}
+
+function runCounted(
+  runner: string,
+  args: string[],
+  env?: NodeJS.ProcessEnv
+): Promise<unknown> {
+  mkdirSync('test-results', { recursive: true });
+  rmSync(REPORT, { force: true });
+  return run(`node_modules/.bin/${runner}`, args, {
+    env: { ...env, NODE_ENV: 'test', PLAYWRIGHT_JSON_OUTPUT_FILE: REPORT },
+  }).finally(countReport);
+}
+
+function runJest(args: string[], env?: NodeJS.ProcessEnv): Promise<unknown> {
+  return runCounted(
+    'jest',
+    ['--json', `--outputFile=${REPORT}`, '--selectProjects', ...args],
+    env
+  );
+}
+
+const STEPS: Record<string, () => Promise<unknown>> = {
+  'check': () => run('npm', ['run', '--silent', 'check']),
+  'ledger': () => runJest(['ledger']),
+  // One file at a time, because the expiry sweep reaches every room.
+  'server': async () => runJest(['server', '--runInBand'], await onEmulators()),
+  'components': async () =>
+    runJest(['ios', 'android', '--maxWorkers=2'], await onEmulators()),
+  'browser': async () => {
+    await installBrowser();
+    return runCounted(
+      'playwright',
+      ['test', '--reporter=list,json'],
+      await onEmulators()
+    );
+  },
+  'phone-build': () => runJest(['phone-build']),
+};
+
+export async function main(chosen: string[]): Promise<void> {
+  const failedSteps: string[] = [];
+  for (const [name, step] of chooseSteps(STEPS, chosen)) {
+    console.log(`\n== ${name} (at ${Math.round(process.uptime())} s)`);
+    await step().catch((error: Error) => {
+      console.error(error.message);
+      failedSteps.push(name);
+    });
+  }
+
+  console.log(
+    `\n${tally.passed} passed, ${tally.failed} failed in ${Math.round(process.uptime())} s`
+  );
+  if (failedSteps.length > 0)
+    throw new Failure(`Failed steps: ${failedSteps.join(', ')}`);
+  if (tally.failed > 0) throw new Failure('Some tests were skipped.');
+}

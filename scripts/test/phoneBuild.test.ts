@@ -1,0 +1,134 @@
+import { execFileSync, spawnSync } from 'node:child_process';
+import {
+  existsSync,
+  mkdirSync,
+  readdirSync,
+  readFileSync,
+  rmSync,
+  writeFileSync,
+} from 'node:fs';
+import { dirname, join, resolve } from 'node:path';
+import app from '../../app/package.json';
+
+// All of a phone build that needs neither Xcode nor the Android SDK.
+const OUTPUT = resolve('.build/phones');
+const HERMESC = `node_modules/hermes-compiler/hermesc/${process.platform === 'darwin' ? 'osx' : 'linux64'}-bin/hermesc`;
+
+const read = (path) => readFileSync(path, 'utf8');
+const reactNative = (...args) =>
+  execFileSync('npx', ['react-native', ...args], {
+    cwd: 'app',
+    stdio: 'pipe',
+    env: { ...process.env, NODE_ENV: 'production' },
+  });
+const NATIVE_LIBRARIES = Object.keys(app.dependencies).filter((name) =>
+  existsSync(`node_modules/${name}/android`)
+);
+
+beforeAll(() => {
+  rmSync(OUTPUT, { recursive: true, force: true });
+  mkdirSync(join(OUTPUT, 'ios'), { recursive: true });
+});
+
+describe.each(['android', 'ios'])('%s', (platform) => {
+  test('autolinking finds every native library', () => {
+    const { dependencies } = JSON.parse(
+      reactNative('config', '--platform', platform)
+    );
+    expect(NATIVE_LIBRARIES).toContain('react-native-vision-camera');
+    expect(
+      NATIVE_LIBRARIES.filter(
+        (name) => !dependencies[name]?.platforms[platform]
+      )
+    ).toEqual([]);
+  });
+
+  test('codegen writes the bindings of every library that has a spec', () => {
+    const folder = join(OUTPUT, `codegen-${platform}`);
+    reactNative('codegen', '--platform', platform, '--outputPath', folder);
+    const written = readdirSync(folder, { recursive: true }).join('\n');
+    const specs = NATIVE_LIBRARIES.flatMap(
+      (name) =>
+        JSON.parse(read(`node_modules/${name}/package.json`)).codegenConfig
+          ?.name ?? []
+    );
+    expect(specs).toContain('rnscreens');
+    expect(
+      specs.filter((spec) => !written.match(`${spec}(JSI|/Props).h`))
+    ).toEqual([]);
+  });
+
+  test('the release bundle builds, and compiles to Hermes bytecode', () => {
+    const bundle = join(OUTPUT, `${platform}.js`);
+    reactNative(
+      'bundle',
+      `--platform=${platform}`,
+      '--dev=false',
+      '--minify=false',
+      '--entry-file=index.js',
+      `--bundle-output=${bundle}`,
+      `--sourcemap-output=${bundle}.map`
+    );
+    const { sources } = JSON.parse(read(`${bundle}.map`));
+    expect(
+      sources.filter((file) =>
+        /app\/src\/.*\.web\.|react-native-web|\/expo/.test(file)
+      )
+    ).toEqual([]);
+    // A second copy would leave Auth or Firestore unregistered at launch.
+    expect(
+      sources.filter((file) => file.includes('/@firebase/app/'))
+    ).toHaveLength(1);
+    expect(sources).toContainEqual(
+      expect.stringContaining('@firebase/auth/dist/rn/')
+    );
+
+    execFileSync(HERMESC, [
+      '-w',
+      '-O',
+      '-emit-binary',
+      '-out',
+      `${bundle}.hbc`,
+      bundle,
+    ]);
+    expect(readFileSync(`${bundle}.hbc`).toString('hex', 0, 8)).toBe(
+      'c61fbc03c103191f'
+    );
+  }, 900_000);
+});
+
+test.each([
+  ['app/android/settings.gradle', '.'],
+  ['app/android/app/build.gradle', '.'],
+  ['app/ios/BoardGameMoney.xcodeproj/project.pbxproj', '..'],
+])('every package path in %s exists', (file, base) => {
+  const paths = read(file).match(/[./]+\/node_modules\/[^"']+/g);
+  expect(
+    paths.filter((path) => !existsSync(join(dirname(file), base, path)))
+  ).toEqual([]);
+});
+
+test('an iOS release stops with a clear message until both settings are there', () => {
+  const release = (settings) => {
+    writeFileSync(join(OUTPUT, '.env'), settings);
+    const env = {
+      ...process.env,
+      CONFIGURATION: 'Release',
+      SRCROOT: join(OUTPUT, 'ios'),
+    };
+    return spawnSync('sh', ['app/ios/apply-configuration.sh'], {
+      env,
+      encoding: 'utf8',
+    });
+  };
+  expect(release(read('app/.env.example'))).toMatchObject({
+    status: 1,
+    stderr: expect.stringContaining('Set FIREBASE_PROJECT_ID'),
+  });
+  expect(release('FIREBASE_PROJECT_ID=ours\nFIREBASE_API_KEY=""').status).toBe(
+    1
+  );
+  expect(
+    release('FIREBASE_PROJECT_ID=ours\nFIREBASE_API_KEY="key"').status
+  ).toBe(0);
+});
