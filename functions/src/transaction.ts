@@ -5,8 +5,8 @@ import { refuse } from './refuse';
 
 /** Inside the app's 15-second time-out, so that the caller hears the refusal. */
 const GIVE_UP_AFTER_MS = 13_000;
-const PAUSE_STEP_MS = 40;
-const LONGEST_PAUSE_MS = 250;
+const PAUSE_STEP_MS = 15;
+const LONGEST_PAUSE_MS = 150;
 
 const CONFLICTS: unknown[] = [
   GrpcStatus.FAILED_PRECONDITION,

@@ -11,7 +11,7 @@ import {
 import { database } from './database';
 import { roomSources } from './sources';
 
-const OLDER_PAGE_SIZE = 50;
+const OLDER_PAGE_SIZE = 25;
 
 export interface OlderPage {
   entries: Entry[];

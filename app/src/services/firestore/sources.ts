@@ -11,7 +11,7 @@ import {
 } from 'firebase/firestore';
 
 /** A screenful. Older entries are read only when History scrolls to them. */
-const NEWEST_PAGE_SIZE = 20;
+const NEWEST_PAGE_SIZE = 10;
 
 interface RoomSources {
   room: DocumentReference;

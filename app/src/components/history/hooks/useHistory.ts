@@ -9,7 +9,7 @@ import {
 } from '../utils/historyWindow';
 
 /** A shorter list cannot be scrolled, and so would never ask for more. */
-const SCREENFUL = 15;
+const SCREENFUL = 10;
 
 interface History {
   entries: Entry[];
