@@ -78,3 +78,17 @@ test('a session whose room is gone leads to Home with a message', async ({
   await expect(aki.text('You are no longer in that game')).toBeVisible();
   await expect(aki.button(/Resume/)).toBeHidden();
 });
+
+test('parts of the app that could not load offline break nothing later', async ({
+  devices,
+}) => {
+  const phone = await devices.phone();
+  await expect(phone.button('Join game')).toBeEnabled();
+  await phone.page.context().setOffline(true);
+  await phone.tap('Join game', 'Scan QR code');
+  await expect(phone.text('No camera is available')).toBeVisible();
+
+  await phone.page.context().setOffline(false);
+  await phone.tap('Back');
+  expect(await phone.create('Aki')).toHaveLength(6);
+});

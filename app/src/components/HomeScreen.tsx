@@ -1,4 +1,4 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -11,7 +11,7 @@ import { AppText, Banner, Button, Spinner } from './ui';
 export function HomeScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isFocused = useIsFocused();
+
   const { signIn, note } = useHomeStore();
   const disabled = signIn !== 'done';
 
@@ -29,7 +29,7 @@ export function HomeScreen(): ReactElement {
         </View>
         {signIn === 'pending' && <Spinner label={t('home.signingIn')} />}
         {note && <Banner text={t(`home.note.${note}`)} />}
-        {isFocused && <ResumeCard />}
+        <ResumeCard />
         <Button
           color="accent"
           label={t('home.create')}

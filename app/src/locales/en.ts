@@ -109,6 +109,7 @@ export const en = {
     emptyAll: 'No payments yet. Each one will be listed here.',
     emptyMine: 'No payment has changed your balance yet.',
     loading: 'Loading older payments',
+    loadAgain: 'Older payments did not load. Try again',
     olderOffline: 'Older payments load when the connection is back.',
   },
   payment: {

@@ -31,6 +31,7 @@ function renderToast({
         size="small"
         weight="semibold"
         color="onColor"
+        centered={!action}
         style={styles.text}
       >
         {text1}
@@ -59,15 +60,18 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.roomy,
-    maxWidth: sizes.column,
-    marginHorizontal: space.gutter,
+    width: '90%',
+    maxWidth: sizes.column - 2 * space.gutter,
     paddingVertical: space.snug,
     paddingHorizontal: space.roomy,
     borderRadius: radius.button,
     backgroundColor: colors.moneyIn,
     boxShadow: softShadow,
   },
-  problem: { backgroundColor: colors.danger },
+  problem: {
+    minHeight: sizes.touch - space.normal,
+    backgroundColor: colors.danger,
+  },
   untouchable: { pointerEvents: 'none' },
-  text: { flexShrink: 1 },
+  text: { flex: 1 },
 });

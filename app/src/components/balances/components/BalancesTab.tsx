@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useOpenPayment } from '../../../hooks/useOpenPayment';
 import { amHost, useGame, useIsOffline } from '../../../stores/roomStore';
 import { space } from '../../../theme';
@@ -12,6 +12,8 @@ import { OwnBalance } from './OwnBalance';
 import { PlayerCard } from './PlayerCard';
 
 const MOST_FULL_WIDTH_CARDS = 3;
+/** Past this scale a name and a balance no longer fit side by side. */
+const LARGE_TEXT = 1.35;
 
 export function BalancesTab(): ReactElement {
   const { t } = useTranslation();
@@ -19,9 +21,11 @@ export function BalancesTab(): ReactElement {
   const isHost = useGame(amHost);
   const isOffline = useIsOffline();
   const openPayment = useOpenPayment();
+  const { fontScale } = useWindowDimensions();
   const me = seats.find(({ isMe }) => isMe);
   const others = seats.filter(({ isMe }) => !isMe);
-  const isCrowded = others.length > MOST_FULL_WIDTH_CARDS;
+  const isCrowded =
+    others.length > MOST_FULL_WIDTH_CARDS || fontScale > LARGE_TEXT;
 
   return (
     <ScrollBody>

@@ -7,12 +7,13 @@ import { useRecentChange } from '../hooks/useRecentChange';
 
 interface ChangeBadgeProps {
   balance: number;
-  hero?: boolean;
+  /** Set where a name lies right under the badge. */
+  small?: boolean;
 }
 
 export function ChangeBadge({
   balance,
-  hero,
+  small,
 }: ChangeBadgeProps): ReactElement | null {
   const change = useRecentChange(balance);
   if (change === 0) return null;
@@ -20,11 +21,11 @@ export function ChangeBadge({
   return (
     <AppText
       testID="change"
-      size={hero ? 'large' : 'small'}
+      size={small ? 'small' : 'large'}
       weight="bold"
       color="onColor"
       figure
-      style={[styles.badge, hero && styles.hero, fill]}
+      style={[styles.badge, small && styles.small, fill]}
     >
       {formatChange(change)}
     </AppText>
@@ -34,10 +35,10 @@ export function ChangeBadge({
 const styles = StyleSheet.create({
   badge: {
     position: 'absolute',
-    top: -space.roomy,
-    right: space.tight,
+    top: -space.normal,
+    right: space.roomy,
     paddingHorizontal: space.snug,
     borderRadius: radius.row,
   },
-  hero: { top: -space.tight, right: space.roomy },
+  small: { top: -space.roomy, right: space.tight },
 });

@@ -26,7 +26,7 @@ function OwnBalanceCard({ seat }: OwnBalanceProps): ReactElement {
       <AppText color="muted">{t('balances.yours')}</AppText>
       <BalanceFigure balance={balance} size="hero" />
       <NameLine seat={seat} />
-      <ChangeBadge balance={balance} hero />
+      <ChangeBadge balance={balance} />
     </Card>
   );
 }

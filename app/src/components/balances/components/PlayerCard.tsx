@@ -45,7 +45,7 @@ function OtherPlayerCard({ seat, narrow }: PlayerCardProps): ReactElement {
           balance={balance}
           size={narrow && balance >= 1_000_000 ? 'large' : 'title'}
         />
-        <ChangeBadge balance={balance} />
+        <ChangeBadge balance={balance} small={narrow} />
       </Card>
     </Tappable>
   );

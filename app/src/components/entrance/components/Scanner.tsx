@@ -2,19 +2,34 @@ import {
   lazy,
   Suspense,
   useCallback,
+  useEffect,
   useRef,
   useState,
+  type ComponentType,
   type ReactElement,
 } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Linking, StyleSheet, View } from 'react-native';
-import type { CameraProblem } from '../../../services/camera/types';
+import type {
+  CameraProblem,
+  QrCameraProps,
+} from '../../../services/camera/types';
 import { lightHaptic } from '../../../services/haptics';
 import { codeIn } from '../../../services/joinLinks';
 import { colors, radius } from '../../../theme';
 import { AppText, Banner, Button } from '../../ui';
 
-const QrCamera = lazy(() => import('../../../services/camera/QrCamera'));
+function NoCamera({ onProblem }: QrCameraProps): null {
+  useEffect(() => onProblem('missing'), [onProblem]);
+  return null;
+}
+
+// A browser that has gone offline cannot load the scanner.
+const QrCamera = lazy<ComponentType<QrCameraProps>>(() =>
+  import('../../../services/camera/QrCamera').catch(() => ({
+    default: NoCamera,
+  }))
+);
 
 interface ScannerProps {
   /** Must be stable, or the camera restarts. */
@@ -90,7 +105,7 @@ export function Scanner({ onCode }: ScannerProps): ReactElement {
 
 const styles = StyleSheet.create({
   viewfinder: {
-    height: 200,
+    height: 168,
     borderRadius: radius.button,
     overflow: 'hidden',
     backgroundColor: colors.page,

@@ -2,10 +2,10 @@ import type { Entry } from '@board-game-money/ledger';
 import { FlashList, type ListRenderItem } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useIsOffline } from '../../../stores/roomStore';
 import { space } from '../../../theme';
-import { AppText, Spinner } from '../../ui';
+import { AppText, Button, Spinner } from '../../ui';
 import { useFollowTop } from '../hooks/useFollowTop';
 import { useHistory } from '../hooks/useHistory';
 import { HistoryRow } from './HistoryRow';
@@ -21,22 +21,31 @@ interface HistoryListProps {
 
 export function HistoryList({ involving }: HistoryListProps): ReactElement {
   const { t } = useTranslation();
-  const { entries, hasOlder, loadOlder } = useHistory(involving);
+  const { entries, hasOlder, hasFailed, loadOlder } = useHistory(involving);
   const followTop = useFollowTop(entries[0]);
   const isOffline = useIsOffline();
-  const note = (text: string): ReactElement => (
-    <AppText color="muted" centered style={styles.note}>
-      {text}
-    </AppText>
-  );
 
-  if (entries.length === 0 && !hasOlder)
-    return note(t(involving ? 'history.emptyMine' : 'history.emptyAll'));
-  const waiting = isOffline ? (
-    note(t('history.olderOffline'))
-  ) : (
-    <Spinner label={t('history.loading')} />
-  );
+  function renderOlder(): ReactElement {
+    if (isOffline)
+      return (
+        <AppText color="muted" centered>
+          {t('history.olderOffline')}
+        </AppText>
+      );
+    if (hasFailed)
+      return (
+        <Button compact label={t('history.loadAgain')} onPress={loadOlder} />
+      );
+    return <Spinner label={t('history.loading')} />;
+  }
+
+  if (entries.length === 0 && !hasOlder) {
+    return (
+      <AppText color="muted" centered style={styles.note}>
+        {t(involving ? 'history.emptyMine' : 'history.emptyAll')}
+      </AppText>
+    );
+  }
   return (
     <FlashList
       {...followTop}
@@ -46,8 +55,10 @@ export function HistoryList({ involving }: HistoryListProps): ReactElement {
       renderItem={renderEntry}
       keyExtractor={keyOf}
       onEndReached={loadOlder}
-
-      ListFooterComponent={hasOlder ? waiting : null}
+      onEndReachedThreshold={0.2}
+      ListFooterComponent={
+        hasOlder ? <View style={styles.note}>{renderOlder()}</View> : null
+      }
     />
   );
 }

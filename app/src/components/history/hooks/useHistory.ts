@@ -14,6 +14,7 @@ const SCREENFUL = 10;
 interface History {
   entries: Entry[];
   hasOlder: boolean;
+  hasFailed: boolean;
   loadOlder: () => void;
 }
 
@@ -23,6 +24,7 @@ export function useHistory(involving: string | null): History {
   const newestPage = useGame(({ entries }) => entries);
   const isLive = useIsLive();
   const [stored, setStored] = useState(EMPTY_WINDOW);
+  const [hasFailed, setFailed] = useState(false);
   const [askedBefore, setAskedBefore] = useState(0);
 
   const current = withNewestPage(stored, newestPage, involving);
@@ -33,7 +35,11 @@ export function useHistory(involving: string | null): History {
   const shouldLoad =
     isLive &&
     hasOlder &&
+    !hasFailed &&
     (askedBefore === oldestSeq || entries.length < SCREENFUL);
+
+  // A link that comes back is a reason to try again.
+  useEffect(() => setFailed(false), [isLive]);
 
   useEffect(() => {
     if (!shouldLoad) return;
@@ -44,9 +50,13 @@ export function useHistory(involving: string | null): History {
       .then((page) =>
         setStored((window) => withOlderPage(window, oldestSeq, page))
       )
-      // A lost link shows as the banner, and this runs again when it is back.
-      .catch(() => undefined);
+      .catch(() => setFailed(true));
   }, [shouldLoad, roomId, oldestSeq, involving]);
 
-  return { entries, hasOlder, loadOlder: () => setAskedBefore(oldestSeq) };
+  function loadOlder(): void {
+    setFailed(false);
+    setAskedBefore(oldestSeq);
+  }
+
+  return { entries, hasOlder, hasFailed, loadOlder };
 }

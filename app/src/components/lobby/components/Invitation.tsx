@@ -1,6 +1,7 @@
-import { lazy, Suspense, type ReactElement } from 'react';
+import { lazy, Suspense, type ComponentType, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import type { QRCodeProps } from 'react-native-qrcode-svg';
 import { copyText } from '../../../services/clipboard';
 import { joinLink } from '../../../services/joinLinks';
 import { shareText } from '../../../services/share';
@@ -8,7 +9,10 @@ import { showProblem, showSuccess } from '../../../services/toast';
 import { colors, radius, sizes, space } from '../../../theme';
 import { AppText, Button } from '../../ui';
 
-const QrCode = lazy(() => import('./QrCode'));
+// A browser that has gone offline cannot load it, and shows the code alone.
+const QrCode = lazy<ComponentType<QRCodeProps>>(() =>
+  import('./QrCode').catch(() => ({ default: () => null }))
+);
 /** Four modules of a 21-module code, as the QR standard asks. */
 const QUIET_ZONE = (sizes.qr * 4) / 21;
 

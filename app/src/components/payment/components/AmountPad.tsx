@@ -17,7 +17,7 @@ import { AmountField } from './AmountField';
 import { NotePad } from './NotePad';
 import { UseAsAmountKey } from './UseAsAmountKey';
 
-const TALLEST_PAD = 340;
+const TALLEST_PAD = 440;
 const USE_AS_AMOUNT = <UseAsAmountKey />;
 
 function pressKey(key: CalculatorKey): void {

@@ -1,48 +1,17 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import {
   editDraft,
   useDraftStore,
   type Purse,
 } from '../../../stores/draftStore';
-import { useGame, type Seat } from '../../../stores/roomStore';
+import { useGame } from '../../../stores/roomStore';
 import { space } from '../../../theme';
-import { AppText, Avatar, Chip, Grid } from '../../ui';
+import { Chip, Grid } from '../../ui';
+import { PartyChip } from './PartyChip';
 
-interface PartyChipProps {
-  label: string;
-  seat?: Seat;
-  checked: boolean;
-  onPress: () => void;
-}
-
-function PartyChip({
-  label,
-  seat,
-  checked,
-  onPress,
-}: PartyChipProps): ReactElement {
-  const isLong = label.length > 7;
-  return (
-    <Chip
-      aria-label={label}
-      checked={checked}
-      onPress={onPress}
-      style={styles.chip}
-    >
-      <Avatar seat={seat} ticked={checked} size={isLong ? 18 : undefined} />
-      <AppText
-        size={isLong ? 'caption' : 'small'}
-        weight={isLong ? 'regular' : 'semibold'}
-        numberOfLines={2}
-        style={styles.name}
-      >
-        {label}
-      </AppText>
-    </Chip>
-  );
-}
+/** With the extra chip, that makes three rows, which is all that a small phone has. */
+const MOST_SEATS_IN_TWO_COLUMNS = 5;
 
 function togglePlayer(id: string): void {
   editDraft(({ playerIds }) => ({
@@ -67,6 +36,7 @@ export function PartyPicker({ purse }: PartyPickerProps): ReactElement {
   const chosenIds = useDraftStore(({ playerIds }) => playerIds);
   const toBank = useDraftStore((draft) => draft.toBank);
   const others = seats.filter(({ isMe }) => !isMe);
+  const isCrowded = seats.length > MOST_SEATS_IN_TWO_COLUMNS;
   const otherIds = others.map(({ id }) => id);
   const hasEveryone = otherIds.every((id) => chosenIds.includes(id));
 
@@ -81,9 +51,10 @@ export function PartyPicker({ purse }: PartyPickerProps): ReactElement {
     }));
 
   return (
-    <Grid columns={3} gap={space.tight} tallestRow={72}>
+    <Grid columns={isCrowded ? 3 : 2} gap={space.tight} tallestRow={80}>
       {(purse === 'own' ? others : seats).map((seat) => (
         <PartyChip
+          narrow={isCrowded}
           key={seat.id}
           label={seat.name}
           seat={seat}
@@ -93,6 +64,7 @@ export function PartyPicker({ purse }: PartyPickerProps): ReactElement {
       ))}
       {purse === 'own' && (
         <PartyChip
+          narrow={isCrowded}
           label={t('common.bank')}
           checked={toBank}
           onPress={toggleBank}
@@ -109,8 +81,3 @@ export function PartyPicker({ purse }: PartyPickerProps): ReactElement {
     </Grid>
   );
 }
-
-const styles = StyleSheet.create({
-  chip: { flexDirection: 'row', alignItems: 'center', gap: space.tight },
-  name: { flexShrink: 1 },
-});
