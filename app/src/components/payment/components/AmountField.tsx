@@ -59,7 +59,7 @@ export function AmountField(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  field: { flexGrow: 100, flexBasis: 160, minWidth: 0 },
+  field: { flexGrow: 100, flexBasis: 120, minWidth: 0 },
   input: {
     flexGrow: 1,
     width: '100%',
