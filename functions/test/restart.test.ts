@@ -1,4 +1,5 @@
 import { rmSync } from 'node:fs';
+import { askAuth } from '../../scripts/lib/authEmulator';
 import { openDatabase, readGame } from '../../scripts/lib/database';
 import { startEmulators } from '../../scripts/lib/emulators';
 import { startTable } from '../../scripts/lib/table';
@@ -30,6 +31,10 @@ test('restarting the backend loses and doubles nothing', async () => {
   );
   emulators = await startEmulators({ ...options, config: emulators.config });
 
+  // Firebase's client asks this at launch, and signs out if it is refused.
+  expect(
+    await askAuth(emulators.backend, 'lookup', { idToken: aki.token })
+  ).toMatchObject({ users: [{ localId: aki.id }] });
   expect(await readStored(table.roomId)).toEqual(before);
   expect(await send(table, aki, [ben], 700, 'before')).toEqual({ seq: 1 });
   expect(await send(table, aki, [ben], 50, 'during')).toEqual({ seq: 2 });

@@ -5,6 +5,7 @@ import type {
   Refusal,
 } from '@board-game-money/ledger';
 import type { LocalBackend } from '../../app/src/services/backendSettings';
+import { askAuth } from './authEmulator';
 
 /** A device without screens: its own identity, and the callables. */
 export interface Caller {
@@ -65,15 +66,9 @@ export async function readAnswer<Result>(response: Response): Promise<Result> {
 }
 
 export async function signUpCaller(backend: LocalBackend): Promise<Caller> {
-  const { host, auth } = backend.emulators;
-  const response = await fetch(
-    `http://${host}:${auth.port}/identitytoolkit.googleapis.com/v1/accounts:signUp?key=${backend.apiKey}`,
-    { method: 'POST', headers: JSON_TYPE, body: '{"returnSecureToken":true}' }
-  );
-  const { localId: id, idToken: token } = (await response.json()) as Record<
-    'localId' | 'idToken',
-    string
-  >;
+  const { localId: id, idToken: token } = await askAuth<
+    Record<'localId' | 'idToken', string>
+  >(backend, 'signUp', { returnSecureToken: true });
   return {
     id,
     token,

@@ -17,6 +17,7 @@ import {
 } from '../../app/src/services/backendSettings';
 import firebaseJson from '../../firebase.json';
 import { PAYLOADS } from '../../functions/src/payloads';
+import { keepImportedUsersSignedIn } from './authEmulator';
 import { writeBackendFolder, type EmulatorConfig } from './backendFolder';
 import { postCall } from './caller';
 import { findFirebaseCli } from './firebaseCli';
@@ -154,5 +155,6 @@ export async function startEmulators(
     await stop();
     throw new Failure(`The Firebase emulators did not start. See ${logFile}`);
   }
+  if (dataFolder) await keepImportedUsersSignedIn(backend);
   return { backend, config, logFile, stopped, stop };
 }
