@@ -4,7 +4,7 @@ import { balanceChange, movementsOf } from './movements';
 import type { Refusal } from './refusals';
 import { checkHost, checkSeated, checkStatus, type RoomState } from './rooms';
 
-export const MAX_ENTRIES = 20_000;
+const MAX_ENTRIES = 20_000;
 
 export type Account = Pick<Player, 'id' | 'name' | 'balance'>;
 
