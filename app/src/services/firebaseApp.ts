@@ -1,5 +1,6 @@
 import { initializeApp } from 'firebase/app';
 import { connectAuthEmulator, initializeAuth } from 'firebase/auth';
+import { keepIdentityThroughOutages } from './authOutages';
 import { persistence } from './authPersistence';
 import { backend } from './settings';
 
@@ -9,6 +10,7 @@ export const firebaseApp = initializeApp(
   { projectId, apiKey },
   { automaticDataCollectionEnabled: false }
 );
+keepIdentityThroughOutages();
 export const auth = initializeAuth(firebaseApp, { persistence });
 
 if (emulators) {
