@@ -27,7 +27,7 @@ export function NotePad(): ReactElement {
   const { t } = useTranslation();
   const mode = useGame(({ room }) => room.mode);
   return (
-    <Grid columns={3} gap={space.tight} tallestRow={120}>
+    <Grid columns={3} gap={space.tight} tallestRow={130}>
       {PRESETS[mode].map((value, rank) => (
         <NoteButton key={value} value={value} rank={rank} />
       ))}
