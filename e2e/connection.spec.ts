@@ -163,3 +163,23 @@ test('an app killed after its payment arrived finds it, however far back', async
   await expectBalances([aki], { Aki: '14,800' });
   await expect(aki.button(/Unconfirmed/)).toBeHidden();
 });
+
+test('an unconfirmed payment keeps its id over a visit to another room', async ({
+  devices,
+}) => {
+  const [table, aki] = await readyToPay200(devices);
+  aki.link.fail('cut', ['functions']);
+  await aki.submit();
+  await expect(aki.text(UNKNOWN)).toBeVisible();
+  const { lastRequestId } = (await aki.session()).game;
+  aki.link.restore();
+
+  await aki.tap('Back', 'Back', 'Create game', aki.part('submit'), 'Continue');
+  await expect(aki.text('Players (1 of 8)')).toBeVisible();
+  await aki.page.reload();
+  await aki.askToJoin(table.code, 'Aki');
+  await aki.tap('Continue', 'Unconfirmed: 200 to Ben', aki.part('submit'));
+  await expectBalances([aki], { Aki: '14,800' });
+  expect(sentPayments(aki)).toMatchObject([{ requestId: lastRequestId }]);
+  expect((await aki.session()).leftGames).toEqual({});
+});

@@ -8,6 +8,7 @@ const FORMAT_1 = {
   currentRoomId: 'room',
   lastName: 'Aki',
   padView: 'keypad',
+  leftGames: {},
   game: {
     code: 'K7MPQ2',
     openRequests: [

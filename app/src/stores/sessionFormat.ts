@@ -31,6 +31,8 @@ export const sessionSchema = z.object({
   lastName: z.string(),
   padView: z.enum(['notes', 'keypad']),
   game: gameMemory,
+  /** By room id: games left with an open request, which must keep its id on return. */
+  leftGames: z.record(id, gameMemory),
 });
 
 export type LocalSession = z.infer<typeof sessionSchema>;

@@ -25,6 +25,7 @@ export const useSessionStore = create(
       lastName: '',
       padView: 'notes',
       game: NO_GAME,
+      leftGames: {},
     }),
     {
       name: 'board-game-money.session',
@@ -52,11 +53,20 @@ export async function rememberGame(
 
 export function enterRoom(roomId: string, code: string, name: string): void {
   useHomeStore.setState({ note: null });
-  useSessionStore.setState(({ currentRoomId, game }) => ({
-    currentRoomId: roomId,
-    lastName: name,
-    game: roomId === currentRoomId ? game : { ...NO_GAME, code },
-  }));
+  useSessionStore.setState(({ currentRoomId, game, leftGames }) => {
+    const games = currentRoomId
+      ? { ...leftGames, [currentRoomId]: game }
+      : leftGames;
+    const unsettled = Object.entries(games).filter(
+      ([id, { openRequests }]) => id !== roomId && openRequests.length > 0
+    );
+    return {
+      currentRoomId: roomId,
+      lastName: name,
+      game: games[roomId] ?? { ...NO_GAME, code },
+      leftGames: Object.fromEntries(unsettled),
+    };
+  });
 }
 
 export function leaveRoom(note: HomeNote | null): void {
